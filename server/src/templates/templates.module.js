@@ -1,0 +1,10 @@
+import { Module } from "@nestjs/common";
+import { TemplatesController } from "./templates.controller.js";
+import { TemplatesService } from "./templates.service.js";
+
+@Module({
+  controllers: [TemplatesController],
+  providers: [TemplatesService],
+  exports: [TemplatesService],
+})
+export class TemplatesModule {}
