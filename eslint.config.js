@@ -29,7 +29,13 @@ const layer = (files, forbidden = []) => ({
 export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "**/.data", "**/android", "**/ios", "test-results"]),
   js.configs.recommended,
-  { files: ["mobile/**/*.js", "dev/**/*.js"], extends: [expo] },
+  {
+    files: ["mobile/**/*.js", "dev/**/*.js"],
+    extends: [expo],
+    languageOptions: { ecmaVersion: "latest" },
+    // The import plugin cannot read the server's decorators.
+    settings: { "import/ignore": ["node_modules", "server/src"] },
+  },
   {
     files: ["*.js", "{server,bench,e2e,dev}/**/*.js", "mobile/test/**/*.js", "mobile/*.config.js"],
     languageOptions: { globals: globals.node },

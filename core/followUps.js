@@ -5,6 +5,7 @@ import { SEVERITIES } from "./forms.js";
 import { LIMITS } from "./limits.js";
 import { describePerson, OUTCOMES, outcomeSchema, personName, personSchema } from "./people.js";
 import { hasRole, maySeeForm } from "./permissions.js";
+import { futureProblem } from "./submission.js";
 
 /** `role` is the least role that may add the entry. A worker sees only their own reports. */
 export const FOLLOW_UP_TYPES = {
@@ -24,6 +25,9 @@ export const TELLING_METHODS = {
   in_person: "In person",
   other: "Another way",
 };
+
+export const dutyStanding = ({ answer }) =>
+  answer ? FOLLOW_UP_TYPES[answer.type].label : "May be reportable";
 
 export const mayAddFollowUp = (user, form, type) =>
   maySeeForm(user, form) && hasRole(user, FOLLOW_UP_TYPES[type].role);
@@ -53,6 +57,20 @@ export const followUpSchema = z.discriminatedUnion(
   ],
   `Choose one of: ${Object.keys(FOLLOW_UP_TYPES).join(", ")}.`,
 );
+
+/** What the phone checks beyond the schema. The server does not, for the clock may be wrong. */
+export const followUpSchemaAt = (now) =>
+  followUpSchema.superRefine((followUp, context) => {
+    const times = [
+      [["toldAt"], followUp.toldAt],
+      [["outcome", "happenedAt"], followUp.outcome?.happenedAt],
+      [["outcome", "learntAt"], followUp.outcome?.learntAt],
+    ];
+    for (const [path, time] of times) {
+      const message = futureProblem(time, now());
+      if (message) context.addIssue({ code: "custom", path, message });
+    }
+  });
 
 function factsOf(followUp, { people, formatTime }) {
   switch (followUp.type) {

@@ -9,6 +9,7 @@ export function createFakePush({ isAllowed = true } = {}) {
 
     register: async () => isAllowed,
     show: async (notice) => push.shown.push(notice),
+    dismissAll: async () => push.shown.splice(0),
     setBadge: async (count) => (push.badge = isAllowed ? count : 0),
 
     onMessage(listener) {

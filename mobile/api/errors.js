@@ -18,8 +18,6 @@ export const noAnswer = () =>
 export const signedOut = () =>
   new ApiError(401, { code: "signed_out", message: "Sign in to continue." });
 
-export const isNoAnswer = (error) => error?.status === 0;
-
 const isObject = (value) => typeof value === "object" && value !== null;
 
 /** Gives a reply's body, or throws what it means. A Wi-Fi login page's reply is no answer at all. */

@@ -23,9 +23,9 @@ export const listUnsentUploads = (db) =>
 /** The server now has the record that shows these photos, so they may follow it. */
 export const releaseUploads = (db, photos, label) =>
   db.run(sql`
-    UPDATE uploads SET state = 'pending', label = ${label}
-    WHERE state = 'held'
-      AND id IN (SELECT value FROM json_each(${json(photos.map((photo) => photo.id))}))`);
+    UPDATE uploads SET state = 'pending', label = 'Photo ' || (photo.key + 1) || ' of ' || ${label}
+    FROM json_each(${json(photos.map((photo) => photo.id))}) AS photo
+    WHERE uploads.id = photo.value AND state = 'held'`);
 
 export const holdUploadsOf = (db, recordId) =>
   db.run(sql`UPDATE uploads SET state = 'held' WHERE record_id = ${recordId}`);

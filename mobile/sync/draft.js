@@ -28,12 +28,13 @@ export function openDraft(workspace, id) {
   });
 }
 
-/** A form in the editor. Each change shows at once, and is saved behind the user's back. */
+/** A form in the editor. Each change shows at once, and is saved without being waited for. */
 function createDraft(workspace, opened, template) {
   const { id } = opened;
   const listeners = new Set();
   let state = { form: opened, isUnsaved: false };
-  let isSubmitting = false;
+  // Once a draft is being submitted or has been closed, a late GPS fix or timer must not edit it.
+  let isLocked = false;
 
   function show(changes) {
     state = { ...state, ...changes };
@@ -46,7 +47,7 @@ function createDraft(workspace, opened, template) {
 
   /** `saves` names each write, so that a later write of the same thing can replace it. */
   function edit(changes, saves) {
-    if (isSubmitting) return Promise.resolve();
+    if (isLocked) return Promise.resolve();
     // An edit is always later than the last one, even if the clock has been put back since.
     const [, updatedAt] = [workspace.clock.now(), addTime(state.form.updatedAt, 1)].sort();
     show({ form: { ...state.form, ...changes, updatedAt } });
@@ -89,6 +90,7 @@ function createDraft(workspace, opened, template) {
     await setPhotos([...state.form.photos, { ...photo, ...parent }], {
       [photo.id]: (tx) => addUpload(tx, { id: photo.id, recordId: id, fileName }),
     });
+    workspace.emit("changed");
   }
 
   const annotatePhoto = (photoId, annotations) =>
@@ -116,26 +118,33 @@ function createDraft(workspace, opened, template) {
 
   /** Gives the problems that stop it, or null once it is queued. Rejects if it cannot be saved. */
   async function submit() {
-    isSubmitting = true;
-    let problems = {};
+    isLocked = true;
     try {
       await autosave.flush();
-      problems = await workspace.commit((tx) => submitForm(tx, workspace, id));
+      const problems = await workspace.commit((tx) => submitForm(tx, workspace, id));
+      isLocked = problems === null;
       return problems;
-    } finally {
-      isSubmitting = problems === null;
+    } catch (error) {
+      isLocked = false;
+      throw error;
     }
   }
 
-  const close = () =>
-    workspace.commit(async (tx) => {
+  async function close() {
+    isLocked = true;
+    await autosave.flush();
+    await workspace.commit(async (tx) => {
       await setFlags(tx, id, { isOpen: false });
       await backUpDrafts(tx, workspace);
       await adoptServerCopy(tx, id);
     });
+  }
 
   return {
+    id,
     template,
+    /** A report that has been submitted as confidential stays so. */
+    wasSentInConfidence: opened.revision > 0 && opened.confidential,
     current: () => state,
     subscribe(listener) {
       listeners.add(listener);

@@ -74,6 +74,7 @@ export function createEngine(workspace) {
   }
 
   return {
+    pull,
     sendDue,
     stopFollowing,
 

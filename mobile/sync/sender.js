@@ -1,28 +1,9 @@
 import { SECOND } from "@handrail/core/dates.js";
 import { cutWaitsShort, findNextTryAt, LONGEST_WAIT } from "../database/retries.js";
+import { oneAtATime } from "../utils/oneAtATime.js";
 import { sendNextItem } from "./sendOutbox.js";
 import { removeDiscardedFiles } from "./tidyFiles.js";
 import { uploadNextPhoto } from "./uploadPhotos.js";
-
-/** Runs `round` once at a time. A call during a round has it run again afterwards. */
-function oneAtATime(round) {
-  let running = null;
-  let isWanted = false;
-  async function run() {
-    try {
-      while (isWanted) {
-        isWanted = false;
-        await round();
-      }
-    } finally {
-      running = null;
-    }
-  }
-  return () => {
-    isWanted = true;
-    return (running ??= run());
-  };
-}
 
 /** Decides when the outbox and the photos are sent. They run side by side, each one at a time. */
 export function createSender(workspace) {

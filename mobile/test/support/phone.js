@@ -36,9 +36,7 @@ export function createPhone(server) {
     unsent: () => phone.read(countUnsent),
     sync: () => phone.workspace.sync.syncOnce(),
 
-    async open(id) {
-      return { id, ...(await openDraft(phone.workspace, id)) };
-    },
+    open: (id) => openDraft(phone.workspace, id),
 
     /** Starts a draft, answers its questions in order with `values`, and leaves it open. */
     async fillIn({ template, site, values = [], ...details }) {

@@ -1,5 +1,5 @@
 import { assessCase } from "@handrail/core/cases.js";
-import { describeFollowUp, FOLLOW_UP_TYPES } from "@handrail/core/followUps.js";
+import { describeFollowUp, dutyStanding, FOLLOW_UP_TYPES } from "@handrail/core/followUps.js";
 import { FORM_STATUSES, KINDS, SEVERITIES } from "@handrail/core/forms.js";
 import { describePerson } from "@handrail/core/people.js";
 import { isCritical, resultLabel, scoreForm } from "@handrail/core/scoring.js";
@@ -67,8 +67,8 @@ export function toCsvRow(form, template, timeZone) {
   const { severity, people, duties } = assessCase(form, timeZone);
   const signOff = form.history.find((entry) => entry.type === "signed_off");
 
-  const dutyLine = ({ reason, citation, dueAt, answer }) =>
-    `${reason} (${citation}), due ${formatTime(dueAt)}: ${FOLLOW_UP_TYPES[answer?.type]?.label ?? "May be reportable"}`;
+  const dutyLine = (duty) =>
+    `${duty.reason} (${duty.citation}), due ${formatTime(duty.dueAt)}: ${dutyStanding(duty)}`;
   const followUpLine = (entry) =>
     `${formatTime(entry.at)}, ${entry.userName}, ${FOLLOW_UP_TYPES[entry.type].label}: ${describeFollowUp(entry, { people, formatTime })}`;
 

@@ -1,0 +1,56 @@
+import { useQuery } from "@tanstack/react-query";
+import { mediaPath } from "../api/media.js";
+import { LOCAL } from "../context/queryClient.js";
+import { useServices } from "../context/ServicesContext.js";
+import { useSession } from "../context/SessionContext.js";
+import { useWorkspace } from "../context/WorkspaceContext.js";
+import { rememberPhotoTarget, toNewPhoto } from "../sync/camera.js";
+import { findKeptFile } from "../sync/photoImages.js";
+import { useTask } from "./useTask.js";
+
+/** Where a photo is shown from: this phone, or else the server. `isMissing` if neither has it. */
+export function usePhotoSource(photo) {
+  const workspace = useWorkspace();
+  const accessToken = useSession().session?.accessToken;
+  const kept = useQuery({
+    queryKey: [LOCAL, "photo", photo.id],
+    queryFn: () => findKeptFile(workspace, photo.id),
+  });
+
+  if (photo.localUri) return { source: { uri: photo.localUri } };
+  if (kept.data) return { source: { uri: workspace.files.uriOf(kept.data) } };
+  if (kept.isPending || !photo.remoteKey) return { source: null, isMissing: !kept.isPending };
+  return {
+    source: {
+      uri: workspace.api.urlOf(mediaPath(photo.remoteKey)),
+      headers: { Authorization: `Bearer ${accessToken}` },
+      cacheKey: photo.remoteKey,
+    },
+  };
+}
+
+/** Run it with "camera" or "library". `target` names the form and question that ask, if any. */
+export function usePhotoPicker({ target = null, onPicked }) {
+  const { camera, alert, openSettings } = useServices();
+  const workspace = useWorkspace();
+
+  const offerLibrary = () =>
+    new Promise((resolve) => {
+      alert("The camera is not allowed", "You can choose a photo from your library instead.", [
+        { text: "Cancel", style: "cancel", onPress: () => resolve(null) },
+        { text: "Open Settings", onPress: () => resolve(openSettings().then(() => null)) },
+        { text: "Choose from library", onPress: () => resolve(camera.choosePhoto()) },
+      ]);
+    });
+
+  async function pick(source) {
+    if (source === "library") return camera.choosePhoto();
+    return (await camera.requestAccess()) ? camera.takePhoto() : offerLibrary();
+  }
+
+  return useTask("Could not add the photo", async (source) => {
+    await rememberPhotoTarget(workspace, target);
+    const picked = await pick(source);
+    if (picked) await onPicked(toNewPhoto(workspace, picked));
+  });
+}
