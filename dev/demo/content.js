@@ -5,7 +5,7 @@ const site = (name, address, regulator, emergencyPhone, slipRate) => ({
   name,
   address,
   regulator,
-  emergencyName: "the duty manager",
+  emergencyName: "Maggie Doyle",
   emergencyPhone,
   slipRate,
 });

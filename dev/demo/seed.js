@@ -90,6 +90,10 @@ export async function seedOnce({ config, logger }) {
     // The history's e-mails go to this silent mailer, and not later to the console.
     while (await hasRows("SELECT FROM graphile_worker.jobs WHERE run_at <= now()"))
       await setTimeout(100);
+    // With the clock wound back, second alerts fell due before anyone could acknowledge the first.
+    await pool.query(`
+      WITH premature AS (DELETE FROM notices WHERE title LIKE 'Still urgent%' RETURNING id)
+      DELETE FROM changes USING premature WHERE entity_id = premature.id`);
   }
   await app.close();
 }

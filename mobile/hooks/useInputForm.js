@@ -28,7 +28,6 @@ export function useInputForm({ schema, defaultValues, onSubmit }) {
     isBusy.current = false;
   }
 
-  const hasMarkedFields = Object.keys(errors).length > 0;
   return {
     control: form.control,
     setValue: form.setValue,
@@ -36,6 +35,7 @@ export function useInputForm({ schema, defaultValues, onSubmit }) {
     submit,
     isDirty,
     isSubmitting,
-    problem: errors.root?.message ?? (hasMarkedFields ? "Check what is marked above." : null),
+    refusal: errors.root?.message,
+    hasErrors: Object.keys(errors).length > 0,
   };
 }

@@ -1,5 +1,5 @@
 import { hasRole } from "@handrail/core/permissions.js";
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useDirectory } from "../context/DirectoryContext.js";
 import SignInAgainScreen from "../screens/account/SignInAgainScreen.js";
@@ -20,22 +20,10 @@ import OutboxScreen from "../screens/home/OutboxScreen.js";
 import RecordsScreen from "../screens/review/RecordsScreen.js";
 import SignOffQueueScreen from "../screens/review/SignOffQueueScreen.js";
 import UrgentScreen from "../screens/review/UrgentScreen.js";
-import { colors, tones } from "../styles/theme.js";
+import { NAVIGATION_THEME } from "../styles/navigation.js";
 import Tabs from "./Tabs.js";
 
 const Stack = createNativeStackNavigator();
-
-const THEME = {
-  ...DefaultTheme,
-  colors: {
-    primary: colors.primary,
-    background: colors.page,
-    card: colors.card,
-    text: colors.heading,
-    border: colors.divider,
-    notification: tones.fail.color,
-  },
-};
 
 /** `role` is the least role that has the screen. It closes if the user loses that role. */
 const SCREENS = [
@@ -77,7 +65,7 @@ const SCREENS = [
 export default function MainStack() {
   const { me } = useDirectory();
   return (
-    <NavigationContainer theme={THEME}>
+    <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator
         screenOptions={{
           headerBackButtonDisplayMode: "minimal",

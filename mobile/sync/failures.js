@@ -19,7 +19,7 @@ export function sortFailure(error, { attempts, now }) {
   return {
     kind,
     code: error.code,
-    message: error.message,
+    message: kind === "unreachable" ? "There is no connection to the server." : error.message,
     endsRound: kind === "unreachable" || kind === "signedOut",
     nextTryAt: isFinal ? null : addTime(now, FIRST_WAITS[attempts] ?? LONGEST_WAIT),
   };

@@ -28,7 +28,8 @@ export function formatTime(instant) {
 export function formatTimeLeft(dueAt, now) {
   const left = Date.parse(dueAt) - Date.parse(now);
   if (left < 0) return "Deadline passed";
-  if (left >= 2 * DAY) return `${countOf(Math.floor(left / DAY), "day")} left`;
+  if (left >= 2 * DAY)
+    return `${Math.floor(left / DAY)} d ${Math.floor((left % DAY) / HOUR)} h left`;
   const minutes = `${Math.floor((left % HOUR) / MINUTE)} min left`;
   return left >= HOUR ? `${Math.floor(left / HOUR)} h ${minutes}` : minutes;
 }
@@ -49,4 +50,10 @@ export function formatCoordinates({ lat, lng, accuracyM }) {
 
 export const formatRate = (rate) => (rate === null ? "–" : formatPercent(rate));
 
-export const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
+const LONGEST_UNBROKEN_PART = 20;
+
+/** A short part, such as a date or a citation, is not broken across lines. */
+const keptTogether = (part) =>
+  part.length <= LONGEST_UNBROKEN_PART ? part.replaceAll(" ", "\u00A0") : part;
+
+export const joinParts = (...parts) => parts.filter(Boolean).map(keptTogether).join("\u00A0· ");

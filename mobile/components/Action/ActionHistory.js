@@ -40,6 +40,7 @@ export default function ActionHistory({ action }) {
             text={event.comment}
             by={nameOf(event.userId)}
             at={event.at}
+            isLast={event === action.history.at(-1)}
             isUnsent={event.isUnsent}
           >
             <PhotoGrid photos={event.photos} />

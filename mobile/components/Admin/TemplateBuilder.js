@@ -13,12 +13,11 @@ import { optionsOf } from "../../utils/options.js";
 import ReferencesField from "../Document/ReferencesField.js";
 import Bound from "../Input/Bound.js";
 import CheckField from "../Input/CheckField.js";
-import Problem from "../Input/Problem.js";
 import SelectField from "../Input/SelectField.js";
+import SubmitButton from "../Input/SubmitButton.js";
 import OfflineNote from "../Outbox/OfflineNote.js";
 import Button from "../ui/Button.js";
 import EmptyState from "../ui/EmptyState.js";
-import Inline from "../ui/Inline.js";
 import ListScreen from "../ui/ListScreen.js";
 import Section from "../ui/Section.js";
 import QuestionModal, { NEW_QUESTION } from "./QuestionModal.js";
@@ -80,7 +79,6 @@ export default function TemplateBuilder({ template }) {
 
   const footer = (
     <>
-      <Problem message={form.problem} />
       <Button
         label="Add a question"
         icon="add"
@@ -88,7 +86,7 @@ export default function TemplateBuilder({ template }) {
         disabled={questions.length >= LIMITS.questionsPerTemplate}
         onPress={addQuestion}
       />
-      <Inline>
+      <SubmitButton isDocked form={form} label="Publish" onPress={() => form.submit("publish")}>
         <Button
           grow
           label="Save draft"
@@ -96,13 +94,7 @@ export default function TemplateBuilder({ template }) {
           disabled={form.isSubmitting}
           onPress={() => form.submit("save")}
         />
-        <Button
-          grow
-          label="Publish"
-          isBusy={form.isSubmitting}
-          onPress={() => form.submit("publish")}
-        />
-      </Inline>
+      </SubmitButton>
     </>
   );
 

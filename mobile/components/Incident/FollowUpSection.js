@@ -47,6 +47,7 @@ export default function FollowUpSection({ form, people, onFollowUp }) {
             text={describeFollowUp(entry, { people, formatTime })}
             by={entry.userName}
             at={entry.at}
+            isLast={entry === form.followUps.at(-1)}
             isUnsent={entry.isUnsent}
           />
         ))}

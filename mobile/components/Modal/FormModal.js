@@ -33,7 +33,9 @@ export default function FormModal({
 
   return (
     <FullScreenModal title={title} onClose={cancel}>
-      <Screen footer={<SubmitButton form={form} label={submitLabel} />}>{children(form)}</Screen>
+      <Screen footer={<SubmitButton isDocked form={form} label={submitLabel} />}>
+        {children(form)}
+      </Screen>
     </FullScreenModal>
   );
 }

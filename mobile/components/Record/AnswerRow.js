@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { space, tones } from "../../styles/theme.js";
 import PhotoGrid from "../Photo/PhotoGrid.js";
 import AppText from "../ui/AppText.js";
@@ -28,6 +28,17 @@ export default function AnswerRow({
         {isFailed && (
           <Badge label={isCritical ? "Critical fail" : "Failed"} icon="close-circle" tone="fail" />
         )}
+        {onRaiseAction && (
+          <View style={styles.raise}>
+            <Button
+              label="Action"
+              aria-label={`Raise action on question ${question.order}`}
+              icon="add"
+              kind="plain"
+              onPress={onRaiseAction}
+            />
+          </View>
+        )}
       </Inline>
       {note !== "" && (
         <AppText selectable style={styles.note}>
@@ -35,14 +46,6 @@ export default function AnswerRow({
         </AppText>
       )}
       <PhotoGrid photos={photos} />
-      {onRaiseAction && (
-        <Button
-          label="Raise action on this"
-          icon="flag-outline"
-          kind="outline"
-          onPress={onRaiseAction}
-        />
-      )}
     </Card>
   );
 }
@@ -51,5 +54,6 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md },
   failed: { borderWidth: 1, borderColor: tones.fail.color },
   answer: { flexShrink: 1 },
+  raise: { marginLeft: "auto", marginVertical: -space.sm, marginRight: -space.sm },
   note: { fontStyle: "italic" },
 });

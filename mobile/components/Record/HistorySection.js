@@ -29,6 +29,7 @@ export default function HistorySection({ form }) {
             text={entry.comment}
             by={entry.userName}
             at={entry.at}
+            isLast={entry === form.history.at(-1)}
           >
             {entry.type === "submitted" && entry.revision < form.revision && (
               <Button

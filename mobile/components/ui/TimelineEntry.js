@@ -15,6 +15,7 @@ export default function TimelineEntry({
   by,
   at,
   isUnsent,
+  isLast,
   children,
 }) {
   return (
@@ -23,7 +24,7 @@ export default function TimelineEntry({
         <View style={[styles.dot, { backgroundColor: tones[tone].tint }]}>
           <Icon name={icon} size={16} tone={tone} />
         </View>
-        <View style={styles.line} />
+        {!isLast && <View style={styles.line} />}
       </View>
       <Stack gap="xs" grow>
         <AppText variant="label">{title}</AppText>
@@ -42,7 +43,7 @@ export default function TimelineEntry({
 
 const styles = StyleSheet.create({
   entry: { flexDirection: "row", gap: space.md },
-  rail: { alignItems: "center", gap: space.xs },
+  rail: { alignItems: "center" },
   dot: {
     width: 30,
     height: 30,
@@ -50,5 +51,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radius.round,
   },
-  line: { flex: 1, width: 2, backgroundColor: colors.divider },
+  line: { flex: 1, width: 2, marginBottom: -space.md, backgroundColor: colors.divider },
 });

@@ -51,7 +51,7 @@ export default function ActionEditorScreen({ route }) {
   });
 
   return (
-    <Screen footer={<SubmitButton form={form} label="Save action" />}>
+    <Screen footer={<SubmitButton isDocked form={form} label="Save action" />}>
       <Banner tone="neutral" {...(route.params?.confidential ? IN_CONFIDENCE : FOR_EVERYONE)} />
       <Bound form={form} name="title" label="What needs doing?" required />
       <AssignmentFields form={form} />

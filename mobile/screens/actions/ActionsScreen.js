@@ -45,6 +45,7 @@ export default function ActionsScreen({ navigation, route }) {
               role="checkbox"
               aria-checked={overdue}
               label="Overdue"
+              aria-label="Overdue only"
               icon={overdue ? "checkbox" : "square-outline"}
               isActive={overdue}
               onPress={() => navigation.setParams({ overdue: !overdue })}

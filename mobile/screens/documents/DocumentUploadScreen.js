@@ -69,7 +69,7 @@ export default function DocumentUploadScreen() {
   const footer = (
     <>
       {form.isSubmitting && <ProgressBar label="Uploaded so far" fraction={progress} />}
-      <SubmitButton form={form} label="Upload" />
+      <SubmitButton isDocked form={form} label="Upload" />
     </>
   );
 

@@ -1,3 +1,5 @@
+import { clock as deviceClock } from "../../device/clock.js";
+
 /** A clock that moves only when a test moves it. */
 export function createManualClock() {
   const started = Date.now();
@@ -25,4 +27,17 @@ export function createManualClock() {
     cancelAll: () => timers.clear(),
   };
   return clock;
+}
+
+/** The phone's real clock, but with timers that die when the app is killed. */
+export function createRunningClock() {
+  const cancellers = [];
+  return {
+    now: deviceClock.now,
+    after(milliseconds, callback) {
+      cancellers.push(deviceClock.after(milliseconds, callback));
+      return cancellers.at(-1);
+    },
+    cancelAll: () => cancellers.splice(0).forEach((cancel) => cancel()),
+  };
 }

@@ -14,6 +14,9 @@ const tokenize = (text) => text.match(/\d+(?:[./]\d+)*|\p{L}+/gu) ?? [];
 const asListed = (query) =>
   query.replace(/(\d),(\d)/g, "$1.$2").replace(/(\d)(\s*\(\w{1,4}\))+/g, "$1");
 
+/** A rule's first keyword is what people most often call it. */
+const withEverydayName = (rule) => ({ ...rule, everydayName: rule.keywords.split(",")[0] });
+
 const isLongWord = (term) => /^\p{L}{5,}$/u.test(term);
 
 @Injectable()
@@ -21,17 +24,17 @@ export class RegulationsService {
   constructor() {
     this.index = new MiniSearch({
       idField: "citation",
-      fields: ["citation", "title", "topic", "keywords"],
+      fields: ["citation", "title", "topic", "keywords", "everydayName"],
       storeFields: ["title", "topic", "jurisdiction"],
       tokenize,
       processTerm: (term) => stemmer(term),
       searchOptions: {
-        boost: { citation: 4, keywords: 2 },
+        boost: { citation: 4, everydayName: 3, keywords: 2 },
         prefix: true,
         fuzzy: (term) => (isLongWord(term) ? 1 : 0),
       },
     });
-    this.index.addAll(REGULATIONS);
+    this.index.addAll(REGULATIONS.map(withEverydayName));
   }
 
   /** Rules that match every word, or failing that, those that match the most. */

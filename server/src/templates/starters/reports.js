@@ -20,10 +20,7 @@ const madeSafe = { text: "Has the area been made safe?", type: "yesno", failAnsw
 export const hazardReport = {
   name: "Hazard report",
   kind: "hazard",
-  questions: [
-    { ...danger, required: true },
-    { ...madeSafe, required: true },
-  ],
+  questions: [{ ...danger, required: true }, madeSafe],
 };
 
 export const nearMissReport = { ...hazardReport, name: "Near miss report", kind: "near_miss" };
