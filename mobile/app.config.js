@@ -5,5 +5,5 @@ export default ({ config }) => {
       "Set EXPO_PUBLIC_API_URL to your server's address, such as https://safety.example.com",
     );
   }
-  return config;
+  return { ...config, plugins: ["./plugins/withoutDevLauncher.cjs", ...config.plugins] };
 };

@@ -14,7 +14,9 @@ const BOUNDARY = "handrail-test-boundary";
 const partHeader = (disposition) =>
   `--${BOUNDARY}\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`;
 
-function multipart(fields, bytes) {
+export const MULTIPART_TYPE = `multipart/form-data; boundary=${BOUNDARY}`;
+
+export function multipart(fields, bytes) {
   const texts = Object.entries(fields).map(
     ([name, value]) => `${partHeader(`name="${name}"`)}${value}\r\n`,
   );
@@ -40,7 +42,7 @@ export function openNodeFiles(folder, link) {
         method: "post",
         url,
         signal,
-        headers: { ...headers, "Content-Type": `multipart/form-data; boundary=${BOUNDARY}` },
+        headers: { ...headers, "Content-Type": MULTIPART_TYPE },
         data: multipart(fields, readFileSync(pathOf(name))),
         responseType: "text",
         validateStatus: null,

@@ -92,7 +92,7 @@ export const ROUTES = {
   "DELETE /invitations/:id": onRecord("admin", async (as, place) =>
     as.delete(`/invitations/${(await anInvitation(place)).id}`),
   ),
-  "POST /sites": from("admin", (as) => as.post("/sites", { name: "South Dock" })),
+  "POST /sites": from("admin", (as) => as.post("/sites", { name: `Dock ${randomUUID()}` })),
   "PATCH /sites/:id": onRecord("admin", (as, { site }) =>
     as.patch(`/sites/${site.id}`, { name: "Yard" }),
   ),

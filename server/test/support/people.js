@@ -11,11 +11,12 @@ const NAMES = {
 
 export const newEmail = () => `${randomUUID()}@example.test`;
 
-/** Calls the API with one person's token, or with none. */
-export function callerOf(server, accessToken) {
+/** Calls the API with one person's token, or with none. `plugin` is a superagent plugin. */
+export function callerOf(server, accessToken, plugin) {
   const call = (method) => (path, body) => {
     const request = supertest(server.url)[method](path);
     if (accessToken) request.auth(accessToken, { type: "bearer" });
+    if (plugin) request.use(plugin);
     return body === undefined ? request : request.send(body);
   };
   const [get, post, put, patch] = ["get", "post", "put", "patch"].map(call);
