@@ -19,7 +19,7 @@ await seedOnce({ config: settings, logger });
 
 const app = await createServer({ config: settings, mailer, logger });
 // The browser preview is served from Metro's port.
-app.enableCors({ maxAge: 600 });
+app.enableCors({ methods: ["GET", "POST", "PUT", "PATCH", "DELETE"], maxAge: 600 });
 await app.listen(settings.port, settings.host);
 
 console.log(`

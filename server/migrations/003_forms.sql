@@ -59,7 +59,7 @@ CREATE TABLE forms (
   notes text NOT NULL,
   people jsonb NOT NULL,
   photos jsonb NOT NULL,
-  answers jsonb NOT NULL,
+  answers json NOT NULL, -- only ever read whole, so it need not be parsed into jsonb
 
   regulator text NOT NULL,
   closed_at timestamptz,
@@ -73,12 +73,16 @@ CREATE TABLE forms (
 
   FOREIGN KEY (template_id, template_version) REFERENCES template_versions (template_id, version)
 );
+-- Answers are mostly random ids, which take long to compress and shrink little.
+ALTER TABLE forms ALTER answers SET STORAGE EXTERNAL;
+
 CREATE INDEX forms_by_time ON forms (org_id, counted_at, id)
   INCLUDE (site_id, kind, passed, confidential);
 CREATE INDEX forms_by_site ON forms (site_id, counted_at, id);
 CREATE INDEX forms_by_arrival ON forms (org_id, last_received_at);
 CREATE INDEX forms_failed ON forms (org_id, counted_at, id) WHERE NOT passed;
 CREATE INDEX forms_in_queue ON forms (org_id, last_received_at, id) WHERE status = 'submitted';
+CREATE INDEX forms_returned ON forms (org_id, counted_at, id) WHERE status = 'returned';
 CREATE INDEX forms_urgent ON forms (org_id, urgent_since) WHERE urgent_since IS NOT NULL;
 CREATE INDEX forms_open_cases ON forms (org_id, counted_at, id) WHERE case_open;
 CREATE INDEX forms_with_deadline ON forms (org_id, duty_due_at) WHERE duty_due_at IS NOT NULL;

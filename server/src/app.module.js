@@ -29,7 +29,6 @@ import { UsersModule } from "./users/users.module.js";
     InvitationsModule,
     SitesModule,
     TemplatesModule,
-    // Before FormsModule, whose /forms/:id would otherwise take /forms/export.
     RecordsModule,
     FormsModule,
     CasesModule,

@@ -33,11 +33,7 @@ function expectedFor({ least, below = 403, ...row }) {
 }
 
 test("every route has a row in the table", () => {
-  const { stack } = server.app.getHttpAdapter().getInstance().router;
-  const served = stack
-    .filter((layer) => layer.route)
-    .map(({ route }) => `${Object.keys(route.methods)[0].toUpperCase()} ${route.path}`);
-  expect(Object.keys(ROUTES).sort()).toEqual(served.sort());
+  expect(Object.keys(ROUTES).sort()).toEqual(server.routes.toSorted());
 });
 
 describe("each kind of caller gets what the table says from", () => {

@@ -121,6 +121,11 @@ describe("at its limit, the server accepts", () => {
   });
 });
 
+test("a call without a body may still say that it is JSON", async () => {
+  const { admin, template } = await createWorkplace(server);
+  expect((await admin.post(`/templates/${template.id}/publish`).type("json")).status).toBe(200);
+});
+
 test("a body that is not JSON gets an error in the usual shape", async () => {
   const { worker } = await createWorkplace(server);
   const { status, body } = await worker.post("/sync/outbox").type("json").send("{oops");

@@ -120,6 +120,7 @@ describe("an upload", () => {
       "error",
       () => {},
     );
+    sending.write(`--edge\r\nContent-Disposition: form-data; name="id"\r\n\r\n${randomUUID()}\r\n`);
     sending.write(
       '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n',
     );

@@ -148,6 +148,19 @@ describe("the CSV", () => {
     });
   });
 
+  test("is cut off, and not ended as if whole, when the server fails partway", async ({
+    onTestFinished,
+  }) => {
+    const { manager, inspect } = await createWorkplace(server);
+    await inspect({ notes: "x".repeat(2000) });
+    const broken = await inspect({ submittedAt: "2020-01-01T00:00:00Z" });
+    await server.pool.query("UPDATE forms SET people = 'null' WHERE id = $1", [broken.id]);
+    onTestFinished(() =>
+      server.pool.query("UPDATE forms SET people = '[]' WHERE id = $1", [broken.id]),
+    );
+    await expect(ok(manager.get("/forms/export"))).rejects.toThrow();
+  });
+
   test("runs past one page of 200", async () => {
     const { manager, inspect } = await createWorkplace(server);
     for (let count = 0; count < 205; count += 1) await inspect();

@@ -6,7 +6,6 @@ import {
   answerAlert,
   choose,
   goBack,
-  gone,
   openTab,
   pickDate,
   see,

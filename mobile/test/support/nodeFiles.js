@@ -21,7 +21,7 @@ export function multipart(fields, bytes) {
     ([name, value]) => `${partHeader(`name="${name}"`)}${value}\r\n`,
   );
   const head = texts.join("") + partHeader('name="file"; filename="file"');
-  return Buffer.concat([Buffer.from(head), bytes, Buffer.from(`\r\n--${BOUNDARY}--\r\n`)]);
+  return [Buffer.from(head), bytes, Buffer.from(`\r\n--${BOUNDARY}--\r\n`)];
 }
 
 /** One account's files in a real folder. Its transfers go over the phone's link. */
@@ -43,7 +43,7 @@ export function openNodeFiles(folder, link) {
         url,
         signal,
         headers: { ...headers, "Content-Type": MULTIPART_TYPE },
-        data: multipart(fields, readFileSync(pathOf(name))),
+        data: Buffer.concat(multipart(fields, readFileSync(pathOf(name)))),
         responseType: "text",
         validateStatus: null,
         onUploadProgress: (event) => onProgress(event.progress),

@@ -16,12 +16,9 @@ export class AuthGuard {
   async canActivate(context) {
     const targets = [context.getHandler(), context.getClass()];
     const level = this.reflector.getAllAndOverride(ACCESS, targets) ?? "worker";
-    const http = context.switchToHttp();
-    // A phone's HTTP cache is shared by everyone who signs in on it.
-    http.getResponse().setHeader("Cache-Control", "no-store");
     if (level === "public") return true;
 
-    const request = http.getRequest();
+    const request = context.switchToHttp().getRequest();
     const token = request.headers.authorization?.replace(/^Bearer /i, "") ?? "";
     const user = await this.sessions.identify(token);
     request.user = user;

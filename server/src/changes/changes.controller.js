@@ -18,10 +18,10 @@ export class ChangesController {
 
   @Get()
   @Bind(CurrentUser(), Query({ schema: changesQuery }), Res({ passthrough: true }))
-  read(user, { since, wait }, response) {
+  read(user, { since, wait }, reply) {
     if (wait === 0) return this.changes.read(user, since);
     const hangUp = new AbortController();
-    response.once("close", () => hangUp.abort());
+    reply.raw.once("close", () => hangUp.abort());
     return this.changes.waitForChange(user, { since, seconds: wait, signal: hangUp.signal });
   }
 }

@@ -2,12 +2,13 @@ import { Catch } from "@nestjs/common";
 import { notFound, Refusal, serverFault, tooLarge, unreadable } from "./errors.js";
 import { logError } from "./logging.js";
 
-/** Nest, Express and the body parser raise errors of their own, which carry a status. */
-function asRefusal(error) {
+/** Nest and Fastify raise errors of their own, which carry a status. */
+function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
-  if (error.status === 404) return notFound("address");
-  if (error.status === 413) return tooLarge("request", error.cause.limit);
-  if (error.status >= 400 && error.status < 500) return unreadable(error.status);
+  const status = error.status ?? error.statusCode;
+  if (status === 404) return notFound("address");
+  if (status === 413) return tooLarge("request", request.routeOptions.bodyLimit);
+  if (status >= 400 && status < 500) return unreadable(status);
   return null;
 }
 
@@ -18,15 +19,15 @@ export class ErrorFilter {
   }
 
   catch(error, host) {
-    const response = host.switchToHttp().getResponse();
-    const refusal = asRefusal(error);
+    const http = host.switchToHttp();
+    const reply = http.getResponse();
+    const refusal = asRefusal(error, http.getRequest());
     if (!refusal) logError(this.logger, error, "A request failed");
 
-    // Cutting the connection is the only way left to say that a download is not whole.
-    if (response.headersSent) return response.destroy();
-
     const { status, code, message, fields, record, retryAfter } = refusal ?? serverFault();
-    if (retryAfter) response.set("Retry-After", String(retryAfter));
-    return response.status(status).type("json").json({ code, message, fields, record });
+    if (retryAfter) reply.header("Retry-After", retryAfter);
+    // Fastify would hang up on a client that is still sending, which would then never read why.
+    reply.removeHeader("Connection");
+    reply.status(status).type("application/json").send({ code, message, fields, record });
   }
 }

@@ -1,15 +1,10 @@
-import { pinoHttp } from "pino-http";
-
-/** Logs a request's route and outcome. Headers, queries and bodies can hold secrets or injuries. */
-export function logRequests(logger) {
-  return pinoHttp({
-    logger,
-    wrapSerializers: false,
-    serializers: {
-      req: (request) => ({ method: request.method, path: request.path }),
-      res: (response) => ({ status: response.statusCode }),
-      err: () => undefined,
-    },
+/** Logs a request's path and outcome. Headers, queries and bodies can hold secrets or injuries. */
+export function logRequest(logger, { method, url }, reply) {
+  logger.info({
+    method,
+    path: url.split("?")[0],
+    status: reply.statusCode,
+    ms: Math.round(reply.elapsedTime),
   });
 }
 

@@ -1,3 +1,4 @@
+import { join, raw } from "sql-template-tag";
 import { queriesOn } from "./queries.js";
 import { json, sql } from "./sql.js";
 
@@ -14,6 +15,14 @@ export function createTransaction(client, orgId) {
 
   /** Makes other writers of a record wait. It works for one that does not exist yet, too. */
   const lock = (id) => queries.run(sql`SELECT ${lockOn(id)}`);
+
+  /** Sends the writes that `collect(db)` makes as one statement. None may need another's result. */
+  function together(collect) {
+    const writes = [];
+    collect({ run: (statement) => writes.push(statement) });
+    const parts = writes.map((statement, index) => sql`${raw(`write_${index}`)} AS (${statement})`);
+    return queries.run(sql`WITH ${join(parts)} SELECT`);
+  }
 
   /** Puts a record in the change feed of each audience: a user's id, EVERYONE or REVIEWERS. */
   function announce(entity, entityId, audiences) {
@@ -32,5 +41,5 @@ export function createTransaction(client, orgId) {
     return recorded.rows[0].number;
   }
 
-  return { tx: { ...queries, lock, announce }, commit };
+  return { tx: { ...queries, lock, together, announce }, commit };
 }

@@ -1,14 +1,19 @@
 import { json, sql } from "../database/sql.js";
 import { withUploads } from "../media/media.repository.js";
 
-/** What the server already holds under a form's id, as a submission, a draft, both or neither. */
-export const findStanding = (db, id) =>
+/**
+ * What the server already holds under a form's id: a submission, a draft, both or neither. The
+ * site that the form names comes with it, as every submission needs both.
+ */
+export const findStanding = (db, orgId, { id, siteId }) =>
   db.first(sql`
     SELECT COALESCE(forms.author_id, drafts.author_id) AS "authorId",
            COALESCE(forms.revision, 0) AS revision,
            forms.status,
            drafts.updated_at AS "draftUpdatedAt",
-           drafts.id IS NOT NULL AND drafts.content IS NULL AS deleted
+           drafts.id IS NOT NULL AND drafts.content IS NULL AS deleted,
+           (SELECT json_build_object('name', name, 'regulator', sites.regulator)
+            FROM sites WHERE sites.id = ${siteId} AND sites.org_id = ${orgId}) AS site
     FROM (SELECT ${id}::uuid AS id) AS wanted
     LEFT JOIN forms ON forms.id = wanted.id
     LEFT JOIN form_drafts AS drafts ON drafts.id = wanted.id`);

@@ -4,7 +4,6 @@ import { ActionsService } from "../actions/actions.service.js";
 import { conflict, invalid, notFound } from "../common/errors.js";
 import { CLOCK } from "../common/tokens.js";
 import { recordUses } from "../media/media.repository.js";
-import { findSite } from "../sites/sites.repository.js";
 import { TemplatesService } from "../templates/templates.service.js";
 import { dropDraft, findStanding, saveDraft } from "./drafts.repository.js";
 import { SubmissionsService } from "./submissions.service.js";
@@ -22,8 +21,8 @@ function reasonToKeep(standing, { status, baseRevision, updatedAt }) {
   return null;
 }
 
-async function requireOwnStanding(tx, user, id) {
-  const standing = await findStanding(tx, id);
+async function requireOwnStanding(tx, user, form) {
+  const standing = await findStanding(tx, user.orgId, form);
   if (standing.authorId && standing.authorId !== user.id) throw notFound("form");
   return standing;
 }
@@ -40,13 +39,13 @@ export class IntakeService {
   }
 
   async receive(tx, user, { status, baseRevision, submittedAt, ...content }) {
-    const standing = await requireOwnStanding(tx, user, content.id);
+    const standing = await requireOwnStanding(tx, user, content);
     const reason = reasonToKeep(standing, { status, baseRevision, updatedAt: content.updatedAt });
     if (reason) throw conflict(reason);
 
     const template = await this.templates.versionFor(tx, user.orgId, content);
     if (!template) throw notFound("form's template");
-    const site = await findSite(tx, user.orgId, content.siteId);
+    const { site } = standing;
     if (!site) throw notFound("form's site");
     if (content.people.length > 0 && template.kind !== "incident") {
       throw invalid({ people: "Only an incident report names people hurt." });
@@ -76,7 +75,7 @@ export class IntakeService {
   }
 
   async remove(tx, user, id) {
-    const standing = await requireOwnStanding(tx, user, id);
+    const standing = await requireOwnStanding(tx, user, { id });
     if (standing.revision > 0) {
       throw conflict("This form had already been submitted, so it cannot be deleted.");
     }

@@ -70,9 +70,13 @@ export class SubmissionsService {
       ...inherited,
     };
 
-    await saveSubmission(tx, { ...form, countedAt: countedTime(form) });
-    await insertHistory(tx, form, { type: "submitted", userId: user.id, at: now, detail: result });
-    await recordUses(tx, form.photos, { uploaderId: user.id, entity: "form", id: form.id });
+    form.countedAt = countedTime(form);
+
+    await tx.together((db) => {
+      saveSubmission(db, form);
+      insertHistory(db, form, { type: "submitted", userId: user.id, at: now, detail: result });
+      recordUses(db, form.photos, { uploaderId: user.id, entity: "form", id: form.id });
+    });
     announceForm(tx, form);
 
     const isRoutine = !isReport(form) && !form.criticalFail && form.revision === 1;

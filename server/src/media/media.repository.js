@@ -1,4 +1,5 @@
 import { sql } from "../database/sql.js";
+import { lockOn } from "../database/transaction.js";
 
 /** A JSON list of photos, each with its `remoteKey` and `uploadState` added. */
 export const withUploads = (photos, uploaderId) => sql`(
@@ -33,14 +34,19 @@ export const findMediaByKey = (db, key) => db.first(sql`${MEDIA} WHERE key = ${k
 export const findUpload = (db, { id, uploaderId }) =>
   db.first(sql`${MEDIA} WHERE id = ${id} AND uploader_id = ${uploaderId} AND key IS NOT NULL`);
 
-/** Gives the key that the id ends up with: a file that has arrived is never replaced. */
-export async function saveMedia(db, { id, uploaderId, key, contentType }) {
-  const row = await db.first(sql`
+/**
+ * Gives the `key` that the id ends up with, since a file that has arrived is never replaced. It
+ * also gives the file's `uses`, and locks their records, which change with it.
+ */
+export const saveMedia = (db, { id, uploaderId, key, contentType }) =>
+  db.first(sql`
     INSERT INTO media (id, uploader_id, key, content_type)
     VALUES (${id}, ${uploaderId}, ${key}, ${contentType})
     ON CONFLICT (id, uploader_id) DO UPDATE
     SET key = COALESCE(media.key, excluded.key),
         content_type = COALESCE(media.content_type, excluded.content_type)
-    RETURNING key`);
-  return row.key;
-}
+    RETURNING key, (
+      SELECT COALESCE(json_agg(json_build_object('entity', entity, 'entityId', entity_id)), '[]')
+      FROM media_uses, ${lockOn(sql`entity_id::text`)}
+      WHERE media_id = media.id AND media_uses.uploader_id = media.uploader_id
+    ) AS uses`);

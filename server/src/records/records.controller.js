@@ -1,4 +1,4 @@
-import { pipeline } from "node:stream/promises";
+import { Readable } from "node:stream";
 import { calendarDate, id, oneOf } from "@handrail/core/fields.js";
 import { KINDS } from "@handrail/core/forms.js";
 import { Bind, Controller, Dependencies, Get, Query, Res } from "@nestjs/common";
@@ -57,8 +57,10 @@ export class RecordsController {
   @Get("export")
   @Access("manager")
   @Bind(CurrentUser(), Query({ schema: filterQuery }), Res())
-  async export(manager, filters, response) {
-    response.attachment("handrail-records.csv");
-    await pipeline(this.records.csvRows(manager, filters), createCsvWriter(), response);
+  export(manager, filters, reply) {
+    return reply
+      .type("text/csv; charset=utf-8")
+      .header("Content-Disposition", 'attachment; filename="handrail-records.csv"')
+      .send(Readable.from(this.records.csvRows(manager, filters)).compose(createCsvWriter()));
   }
 }

@@ -29,7 +29,7 @@ export class RegulationsService {
       tokenize,
       processTerm: (term) => stemmer(term),
       searchOptions: {
-        boost: { citation: 4, everydayName: 3, keywords: 2 },
+        boost: { citation: 10, everydayName: 3, keywords: 2 },
         prefix: true,
         fuzzy: (term) => (isLongWord(term) ? 1 : 0),
       },

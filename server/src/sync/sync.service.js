@@ -17,6 +17,8 @@ import { MediaService } from "../media/media.service.js";
 import { NoticesService } from "../notices/notices.service.js";
 import { claimItem } from "./sync.repository.js";
 
+// Forms are most of what the server takes in, and a compiled schema reads one in half the time.
+const formSchema = z.compile(formPayloadSchema);
 const readNoticesSchema = z.object({ ids: listOf(id, { limit: 100_000, noun: "notices" }) });
 
 @Injectable()
@@ -72,7 +74,7 @@ export class SyncService {
 
     switch (`${op} ${entity}`) {
       case "upsert form":
-        return this.intake.receive(tx, user, { ...read(formPayloadSchema), id: entityId });
+        return this.intake.receive(tx, user, { ...read(formSchema), id: entityId });
       case "delete form":
         return this.intake.remove(tx, user, entityId);
       case "upsert followUp":

@@ -19,6 +19,13 @@ export async function startServerOn({ databaseUrl, mediaDir, pool }) {
 
   async function listen(port) {
     server.app = await createServer(parts);
+    server.routes = [];
+    server.app
+      .getHttpAdapter()
+      .getInstance()
+      .addHook("onRoute", ({ method, url }) => {
+        if (method !== "HEAD") server.routes.push(`${method} ${url}`);
+      });
     await server.app.listen(port, "127.0.0.1");
     server.url = await server.app.getUrl();
   }
