@@ -1,9 +1,10 @@
-// Control characters other than tabs and line breaks, and halves of emoji. With the u flag, a
-// surrogate matches only when it stands alone. PostgreSQL can store neither NUL nor such a half.
 // eslint-disable-next-line no-control-regex
-const UNREADABLE = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uD800-\uDFFF]/gu;
+const CONTROL_CHARACTER = /[\u0000-\u0008\u000B\u000C\u000E-\u001F]/g;
+const WHOLE_PAIR_OR_HALF = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 
-export const cleanText = (text) => text.replace(UNREADABLE, "");
+/** Drops control characters and halves of emoji. PostgreSQL can store neither NUL nor a half. */
+export const cleanText = (text) =>
+  text.replace(CONTROL_CHARACTER, "").replace(WHOLE_PAIR_OR_HALF, "$1");
 
 export const isBlank = (text) => cleanText(text ?? "").trim() === "";
 

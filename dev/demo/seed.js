@@ -1,6 +1,5 @@
 // Demo data goes in through the API, as it would from phones, with the server's clock wound back.
 import { randomUUID } from "node:crypto";
-import { setTimeout } from "node:timers/promises";
 import { addDays } from "@handrail/core/dates.js";
 import { create } from "axios";
 import { PDFDocument } from "pdf-lib";
@@ -77,23 +76,18 @@ export async function seedOnce({ config, logger }) {
     mailer: { sendMail: async (mail) => mails.push(mail) },
   });
   const { pool } = app.get(Database);
-  const hasRows = async (query, values) => (await pool.query(query, values)).rowCount > 0;
+  await app.listen(0, "127.0.0.1");
 
-  if (!(await hasRows("SELECT FROM users WHERE email = $1", [LOGINS.admin.email]))) {
+  const { rowCount } = await pool.query("SELECT FROM users WHERE email = $1", [LOGINS.admin.email]);
+  if (rowCount === 0) {
     console.log("Adding the demo organisation...");
-    await app.listen(0, "127.0.0.1");
     const cast = await createCast({ url: await app.getUrl(), mails });
     for (const document of DOCUMENTS) await uploadDocument(cast.manager, document);
     await playHistory(cast, clock);
 
     await pool.query("UPDATE notices SET read = true WHERE created_at < now() - interval '2 days'");
-    // The history's e-mails go to this silent mailer, and not later to the console.
-    while (await hasRows("SELECT FROM graphile_worker.jobs WHERE run_at <= now()"))
-      await setTimeout(100);
-    // With the clock wound back, second alerts fell due before anyone could acknowledge the first.
-    await pool.query(`
-      WITH premature AS (DELETE FROM notices WHERE title LIKE 'Still urgent%' RETURNING id)
-      DELETE FROM changes USING premature WHERE entity_id = premature.id`);
+    // Nobody wants the history's e-mails.
+    await pool.query("DELETE FROM jobs");
   }
   await app.close();
 }

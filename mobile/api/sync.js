@@ -9,9 +9,9 @@ export async function sendItem(api, { id, entity, entityId, op, payload }) {
   return reply.record;
 }
 
-export async function fetchChanges(api, { since, wait, signal }) {
+export async function fetchChanges(api, { since, epoch, wait, signal }) {
   const patience = wait * SECOND + SILENCE_LIMIT;
-  const page = await api.get("/changes", { since, wait }, { signal, patience });
+  const page = await api.get("/changes", { since, epoch, wait }, { signal, patience });
   if (!Array.isArray(page?.changes)) throw noAnswer();
   return page;
 }

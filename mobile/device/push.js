@@ -24,12 +24,14 @@ export function createPush() {
       return (await Notifications.requestPermissionsAsync()).granted;
     },
 
-    show: ({ id, title, body, entity, entityId }) =>
-      Notifications.scheduleNotificationAsync({
+    async show({ id, title, body, entity, entityId }) {
+      if (!(await Notifications.getPermissionsAsync()).granted) return;
+      await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, data: { id, entity, entityId } },
         trigger: { channelId: CHANNEL },
-      }),
+      });
+    },
 
     /** Reports each tapped notice, starting with the one whose tap launched the app. */
     onMessage(listener) {

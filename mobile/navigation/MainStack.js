@@ -28,7 +28,13 @@ const Stack = createNativeStackNavigator();
 /** `role` is the least role that has the screen. It closes if the user loses that role. */
 const SCREENS = [
   { name: "NewForm", title: "New form", component: NewFormScreen },
-  { name: "FormEditor", title: "Form", component: FormEditorScreen },
+  // With an id, a draft that is already open further back is returned to, and not opened twice.
+  {
+    name: "FormEditor",
+    title: "Form",
+    component: FormEditorScreen,
+    getId: ({ params }) => params.id,
+  },
   { name: "FormDetail", title: "Form", component: FormDetailScreen },
   { name: "SentForms", title: "My sent forms", component: SentFormsScreen },
   { name: "Outbox", title: "Outbox", component: OutboxScreen },
@@ -78,8 +84,8 @@ export default function MainStack() {
           options={{ title: "Home", headerShown: false }}
         />
         {SCREENS.filter(({ role = "worker" }) => hasRole(me, role)).map(
-          ({ name, title, component }) => (
-            <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+          ({ role: _role, title, ...screen }) => (
+            <Stack.Screen key={screen.name} {...screen} options={{ title }} />
           ),
         )}
       </Stack.Navigator>

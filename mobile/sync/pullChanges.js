@@ -23,6 +23,7 @@ const RECEIVERS = {
 };
 
 const readCursor = async (db) => (await readFact(db, "cursor")) ?? 0;
+const readEpoch = (db) => readFact(db, "epoch");
 
 /** Stores a page together with its cursor, and gives the notices that the user has not had yet. */
 async function applyPage(tx, workspace, page) {
@@ -40,6 +41,7 @@ async function applyPage(tx, workspace, page) {
     await RECEIVERS[entity]?.(tx, entityId, record);
   }
   await saveFact(tx, "cursor", page.cursor);
+  await saveFact(tx, "epoch", page.epoch);
   await retryAfterReactivation(tx);
 
   if (!page.hasMore) {
@@ -56,7 +58,7 @@ export async function pullChanges(workspace, { wait = 0, signal } = {}) {
   let page;
   do {
     const since = await db.read(readCursor);
-    page = await fetchChanges(api, { since, wait, signal });
+    page = await fetchChanges(api, { since, epoch: await db.read(readEpoch), wait, signal });
     // Another pull may have got further meanwhile, and this page would then undo its work.
     const notices = await db.write(async (tx) =>
       (await readCursor(tx)) === since ? applyPage(tx, workspace, page) : [],

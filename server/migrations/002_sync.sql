@@ -7,7 +7,8 @@ CREATE TABLE outbox_receipts (
 
 CREATE TABLE change_counters (
   org_id uuid PRIMARY KEY REFERENCES organisations,
-  value bigint NOT NULL DEFAULT 0
+  value bigint NOT NULL DEFAULT 0,
+  epoch uuid NOT NULL DEFAULT gen_random_uuid() -- renewed after a restore, to void every cursor
 );
 
 -- One row for each record and audience, moved to the end of the feed by every write.
@@ -82,3 +83,14 @@ CREATE TABLE media_uses (
   entity_id uuid NOT NULL,
   PRIMARY KEY (media_id, uploader_id, entity, entity_id)
 );
+
+-- Work that follows a commit: e-mail, and second alerts.
+CREATE TABLE jobs (
+  id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+  task text NOT NULL,
+  payload jsonb NOT NULL,
+  run_at timestamptz NOT NULL,
+  attempts integer NOT NULL DEFAULT 0,
+  last_error text
+);
+CREATE INDEX jobs_by_time ON jobs (run_at);

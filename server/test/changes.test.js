@@ -39,6 +39,14 @@ test("a cursor beyond the counter starts again from the beginning", async () => 
   expect(await ok(worker.get("/changes?since=999999"))).toEqual({ ...first, restarted: true });
 });
 
+test("a cursor from before a restore starts again, even once the counter has passed it", async () => {
+  const { worker, inspect } = await createWorkplace(server);
+  const { cursor, epoch } = await ok(worker.get("/changes"));
+  await server.pool.query("UPDATE change_counters SET epoch = DEFAULT");
+  await inspect();
+  expect((await ok(worker.get(`/changes?since=${cursor}&epoch=${epoch}`))).restarted).toBe(true);
+});
+
 test("a record's number rises with every write", async () => {
   const { worker, supervisor, inspect } = await createWorkplace(server);
   const submitted = await inspect();

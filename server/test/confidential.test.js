@@ -64,6 +64,11 @@ describe("a confidential report reaches a manager, and not a supervisor,", () =>
   });
 });
 
+test("a confidential report is in its author's own list", async () => {
+  const { worker, form } = await confidentialReport();
+  expect((await ok(worker.get("/forms"))).items).toMatchObject([{ id: form.id }]);
+});
+
 test("a confidential report is left out of a worker's site totals", async () => {
   const { worker, site } = await confidentialReport();
   expect((await ok(worker.get(`/sites/${site.id}/totals`))).incidents).toBe(0);

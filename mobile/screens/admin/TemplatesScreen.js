@@ -39,7 +39,7 @@ function TemplateRow({
       icon={KIND_ICONS[kind]}
       title={name}
       subtitle={joinParts(KINDS[kind], countOf(questionCount, "question"))}
-      accessory={status === "published" && retireButton}
+      accessory={status !== "retired" && retireButton}
       onPress={onPress}
     >
       <Inline gap="xs" wrap>

@@ -56,7 +56,7 @@ export default function FormDetailScreen({ navigation, route }) {
     <Button
       label="Edit this form"
       icon="create"
-      onPress={() => navigation.replace("FormEditor", { id })}
+      onPress={() => navigation.popTo("FormEditor", { id })}
     />
   );
   const reviewButtons = form.status === "submitted" && mayReviewForm(me, form) && (

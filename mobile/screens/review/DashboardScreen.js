@@ -1,4 +1,3 @@
-import { useState } from "react";
 import Arrivals from "../../components/Dashboard/Arrivals.js";
 import Deadlines from "../../components/Dashboard/Deadlines.js";
 import Headline from "../../components/Dashboard/Headline.js";
@@ -16,14 +15,15 @@ import Inline from "../../components/ui/Inline.js";
 import Loaded from "../../components/ui/Loaded.js";
 import Screen from "../../components/ui/Screen.js";
 import { useDashboard } from "../../hooks/useDashboard.js";
+import { useSetting } from "../../hooks/useSetting.js";
 import { useRefresh, useSyncStatus } from "../../hooks/useSync.js";
 import { formatDate, formatTime } from "../../utils/format.js";
 
 const PERIODS = [7, 30, 90].map((days) => ({ value: days, label: `Last ${days} days` }));
 
 export default function DashboardScreen({ navigation }) {
-  const [days, setDays] = useState(30);
-  const [siteId, setSiteId] = useState(null);
+  const [days, setDays] = useSetting("dashboardDays", 30);
+  const [siteId, setSiteId] = useSetting("dashboardSite", null);
   const query = useDashboard({ days, siteId });
   const { isReachable, isExpired } = useSyncStatus();
   const refresh = useRefresh();

@@ -50,6 +50,14 @@ describe("answering", () => {
     expect(await screen.findByLabelText("What is wrong?")).toBeVisible();
   });
 
+  test("an answer does not draw the rest of the screen again", async () => {
+    await inEditor();
+    const drawnBefore = (await screen.findByLabelText("Next")).props;
+    await tap("No");
+    await see("0.0% so far");
+    expect(screen.getByLabelText("Next").props === drawnBefore).toBe(true);
+  });
+
   test("the jump list's Failed filter leads back to the failed question", async () => {
     const { template } = await inEditor();
     await answer(template, "Yes", "No");
@@ -152,6 +160,21 @@ describe("location", () => {
     await tap("Capture location again");
     await see("Location not captured");
     expect(screen.getByText("53.80000, -1.55000 (within 6 m)")).toBeVisible();
+  });
+
+  test("a search for a fix gives up after 15 seconds", async () => {
+    const { phone, template } = await inEditor();
+    phone.readLocation = () => new Promise(() => {});
+    await answer(template, "Yes", "Yes", "Yes");
+    const timers = jest.spyOn(phone.clock, "after");
+    await tap("Capture location");
+
+    const [, fifteenSecondsPass] = timers.mock.calls.find(
+      ([milliseconds]) => milliseconds === 15_000,
+    );
+    fifteenSecondsPass();
+
+    expect(await see("Location not captured")).toBeVisible();
   });
 
   test("a search for a fix does not block Submit", async () => {

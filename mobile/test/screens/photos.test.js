@@ -1,4 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { Path } from "react-native-svg";
 import { to } from "../support/link.js";
 import { openApp, workplace } from "./support/app.js";
 import { answer, answerAlert, draw, see, startForm, tap, type } from "./support/user.js";
@@ -31,6 +33,19 @@ test("Undo removes only the last mark", async () => {
   await tap("Undo");
   await tap("Save photo");
   expect(await screen.findByLabelText("Photo marked with: arrow")).toBeOnTheScreen();
+});
+
+test("a stroke follows the finger without the finished shapes being drawn again", async () => {
+  await annotating();
+  await draw({ x: 10, y: 10 }, { x: 200, y: 200 });
+  const paths = () => screen.UNSAFE_getAllByType(Path).map((path) => path.props);
+  const [finished] = paths();
+
+  const { onBegin, onUpdate } = getByGestureTestId("draw").handlers;
+  act(() => onBegin({ x: 50, y: 50 }));
+  act(() => onUpdate({ x: 90, y: 90 }));
+
+  expect(paths().map((props) => props === finished)).toEqual([true, false]);
 });
 
 test("a label that was typed but not placed is kept", async () => {

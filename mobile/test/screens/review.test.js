@@ -74,6 +74,15 @@ describe("the dashboard", () => {
     expect(screen.getByLabelText(/^Inspections: 1/)).toBeVisible();
   });
 
+  test("remembers its period after a restart", async () => {
+    const phone = await openApp((await workplace()).manager);
+    await openTab("Dashboard");
+    await choose("Period", "Last 7 days");
+    await phone.launch();
+    await openTab("Dashboard");
+    expect(await see(/change on the 7 days before/)).toBeVisible();
+  });
+
   test("says that a site has no inspections, and gives it no rate", async () => {
     await openApp((await workplace()).manager);
     await openTab("Dashboard");

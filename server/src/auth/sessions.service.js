@@ -3,7 +3,13 @@ import { Dependencies, Injectable } from "@nestjs/common";
 import { signedOut } from "../common/errors.js";
 import { CLOCK } from "../common/tokens.js";
 import { Database } from "../database/database.js";
-import { deleteSession, findSessionUser, insertSession, renewSession } from "./auth.repository.js";
+import {
+  deleteExpiredSignIns,
+  deleteSession,
+  findSessionUser,
+  insertSession,
+  renewSession,
+} from "./auth.repository.js";
 import { hashToken, newToken } from "./secrets.js";
 
 const ACCESS_LIFETIME = HOUR;
@@ -25,8 +31,10 @@ export class SessionsService {
   }
 
   async start(userId) {
+    const now = this.clock.now();
     const tokens = { accessToken: newToken(), refreshToken: newToken() };
-    await insertSession(this.db, { userId, ...toStored(tokens, this.clock.now()) });
+    await deleteExpiredSignIns(this.db, now);
+    await insertSession(this.db, { userId, ...toStored(tokens, now) });
     return tokens;
   }
 

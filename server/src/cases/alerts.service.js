@@ -1,5 +1,4 @@
 import { firstSighting } from "@handrail/core/cases.js";
-import { addTime, MINUTE } from "@handrail/core/dates.js";
 import { hasRole, isAlertedTo, mayReviewForm } from "@handrail/core/permissions.js";
 import { Dependencies, Injectable } from "@nestjs/common";
 import { forbidden } from "../common/errors.js";
@@ -31,12 +30,11 @@ export class AlertsService {
       await this.notices.notify(tx, reviewer.id, urgentNotice(form, assessment));
     }
 
-    const urgentSince = this.clock.now();
-    await setUrgentSince(tx, form.id, urgentSince);
+    await setUrgentSince(tx, form.id, form.urgentSince ?? this.clock.now());
     await queueSecondAlert(
       tx,
       { orgId: form.orgId, formId: form.id, historyLength: form.history.length },
-      addTime(urgentSince, MINUTES_TO_ACKNOWLEDGE * MINUTE),
+      { afterMinutes: MINUTES_TO_ACKNOWLEDGE },
     );
   }
 

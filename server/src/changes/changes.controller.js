@@ -1,4 +1,4 @@
-import { wholeNumber } from "@handrail/core/fields.js";
+import { id, wholeNumber } from "@handrail/core/fields.js";
 import { Bind, Controller, Dependencies, Get, Query, Res } from "@nestjs/common";
 import { CurrentUser } from "../auth/access.js";
 import { queryOf } from "../common/input.js";
@@ -6,6 +6,7 @@ import { ChangesService } from "./changes.service.js";
 
 const changesQuery = queryOf({
   since: wholeNumber({ min: 0, max: Number.MAX_SAFE_INTEGER }).default(0),
+  epoch: id.optional(),
   wait: wholeNumber({ min: 0, max: 30 }).default(0),
 });
 
@@ -18,10 +19,10 @@ export class ChangesController {
 
   @Get()
   @Bind(CurrentUser(), Query({ schema: changesQuery }), Res({ passthrough: true }))
-  read(user, { since, wait }, reply) {
-    if (wait === 0) return this.changes.read(user, since);
+  read(user, { wait, ...position }, reply) {
+    if (wait === 0) return this.changes.read(user, position);
     const hangUp = new AbortController();
     reply.raw.once("close", () => hangUp.abort());
-    return this.changes.waitForChange(user, { since, seconds: wait, signal: hangUp.signal });
+    return this.changes.waitForChange(user, position, { seconds: wait, signal: hangUp.signal });
   }
 }

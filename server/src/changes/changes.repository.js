@@ -1,10 +1,8 @@
 import { sql } from "../database/sql.js";
 import { EVERYONE } from "../database/transaction.js";
 
-export async function readCounter(db, orgId) {
-  const { value } = await db.first(sql`SELECT value FROM change_counters WHERE org_id = ${orgId}`);
-  return value;
-}
+export const readCounter = (db, orgId) =>
+  db.first(sql`SELECT value AS counter, epoch FROM change_counters WHERE org_id = ${orgId}`);
 
 export function listChanges(db, user, { since, limit }) {
   // Each audience is limited by itself, so a page costs the same however much lies beyond it.

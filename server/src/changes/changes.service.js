@@ -15,12 +15,13 @@ export class ChangesService {
     this.listener = listener;
   }
 
-  read(user, since) {
-    return this.db.snapshot((db) => readPage(db, user, since));
+  /** `position` is `{ since, epoch }`, from the page before. */
+  read(user, position) {
+    return this.db.snapshot((db) => readPage(db, user, position));
   }
 
   /** Answers as soon as something concerns the user. It holds no connection while it waits. */
-  async waitForChange(user, { since, seconds, signal }) {
+  async waitForChange(user, position, { seconds, signal }) {
     const isReviewer = hasRole(user, "supervisor");
     const audiences = isReviewer ? [user.id, EVERYONE, REVIEWERS] : [user.id, EVERYONE];
 
@@ -28,14 +29,14 @@ export class ChangesService {
     const watch = this.listener.watch({ orgId: user.orgId, audiences, seconds });
     signal.addEventListener("abort", watch.stop);
     try {
-      const page = await this.read(user, since);
-      if (page.changes.length > 0 || (isReviewer && page.cursor !== since)) return page;
+      const page = await this.read(user, position);
+      if (page.changes.length > 0 || (isReviewer && page.cursor !== position.since)) return page;
 
       await watch.woken;
       if (signal.aborted) return page;
       const current = { ...user, ...(await findUser(this.db, user.id)) };
       if (!current.active) throw deactivated();
-      return await this.read(current, since);
+      return await this.read(current, position);
     } finally {
       watch.stop();
     }

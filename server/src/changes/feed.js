@@ -29,11 +29,14 @@ const READERS = {
 };
 
 /** One page of a user's change feed. `db` is a snapshot, so the counter dates every record in it. */
-export async function readPage(db, user, cursor) {
-  const counter = await readCounter(db, user.orgId);
-  // A cursor beyond the counter was issued before the database was restored from a backup.
-  const restarted = cursor > counter;
-  const rows = await listChanges(db, user, { since: restarted ? 0 : cursor, limit: PAGE_SIZE + 1 });
+export async function readPage(db, user, position) {
+  const { counter, epoch } = await readCounter(db, user.orgId);
+  // Such a cursor was issued before the database was restored from a backup.
+  const restarted = position.since > counter || (position.epoch ?? epoch) !== epoch;
+  const rows = await listChanges(db, user, {
+    since: restarted ? 0 : position.since,
+    limit: PAGE_SIZE + 1,
+  });
   const hasMore = rows.length > PAGE_SIZE;
   const page = rows.slice(0, PAGE_SIZE);
 
@@ -50,5 +53,5 @@ export async function readPage(db, user, cursor) {
     entityId,
     record: records.get(`${entity} ${entityId}`) ?? null,
   }));
-  return { changes, cursor: hasMore ? page.at(-1).number : counter, hasMore, restarted };
+  return { changes, cursor: hasMore ? page.at(-1).number : counter, hasMore, epoch, restarted };
 }

@@ -56,8 +56,13 @@ export class Database {
 
   /** Runs `work(db)` with every query seeing the database as of one moment. */
   snapshot(work) {
+    return this.transaction(work, "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY");
+  }
+
+  /** A transaction that belongs to no organisation, and so announces nothing. */
+  transaction(work, begin = "BEGIN") {
     return this.withClient(async (client) => {
-      await client.query("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY");
+      await client.query(begin);
       const result = await work(queriesOn(client));
       await client.query("COMMIT");
       return result;

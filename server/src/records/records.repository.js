@@ -3,17 +3,12 @@ import { hasRole, maySeeConfidential } from "@handrail/core/permissions.js";
 import { sql, when } from "../database/sql.js";
 import { FORMS_WITH_NAMES, SUMMARY_COLUMNS } from "../forms/forms.repository.js";
 
-/**
- * The forms that a user's figures count. The dashboard and the lists behind it both filter here,
- * which is what keeps a figure equal to the number of its records.
- */
-export function countedFor(user, filters) {
+function matching(user, filters) {
   const { status, siteId, siteIds, kind, result, from, to, failedQuestionId, open } = filters;
   const since = from && startOfDay(from, user.timeZone);
   const until = to && startOfDay(addDays(to, 1), user.timeZone);
   return sql`
     forms.org_id = ${user.orgId}
-    ${when(!maySeeConfidential(user), sql`AND NOT confidential`)}
     ${when(status, sql`AND status = ${status}`)}
     ${when(siteId, sql`AND site_id = ${siteId}`)}
     ${when(siteIds, sql`AND site_id = ANY(${siteIds})`)}
@@ -27,10 +22,15 @@ export function countedFor(user, filters) {
     ${when(open, sql`AND case_open`)}`;
 }
 
-/** A worker's totals count everyone's forms, but their lists hold only their own. */
-export const listedFor = (user, filters) => sql`
-  ${countedFor(user, filters)}
-  ${when(!hasRole(user, "supervisor"), sql`AND author_id = ${user.id}`)}`;
+/** The forms that a user's figures count. */
+export const countedFor = (user, filters) =>
+  sql`${matching(user, filters)} ${when(!maySeeConfidential(user), sql`AND NOT confidential`)}`;
+
+/** A reviewer's lists hold just what their figures count. A worker's hold only their own forms. */
+export function listedFor(user, filters) {
+  if (hasRole(user, "supervisor")) return countedFor(user, filters);
+  return sql`${matching(user, filters)} AND author_id = ${user.id}`;
+}
 
 export const SUMMARIES = sql`
   SELECT ${SUMMARY_COLUMNS}, failed_question_ids AS "failedQuestionIds" FROM ${FORMS_WITH_NAMES}`;

@@ -17,6 +17,8 @@ export async function startServerOn({ databaseUrl, mediaDir, pool }) {
     },
   };
 
+  server.mailer = parts.mailer;
+
   async function listen(port) {
     server.app = await createServer(parts);
     server.routes = [];
@@ -51,15 +53,13 @@ export async function startServer() {
 
 /** Brings waiting jobs forward, so that no test sleeps through a delay or a retry's backoff. */
 export function runWaitingJobs(server) {
-  return server.pool.query(`
-    SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs`);
+  return server.pool.query("UPDATE jobs SET run_at = now()");
 }
 
 export async function listJobs(server, task) {
-  const { rows } = await server.pool.query(
-    "SELECT * FROM graphile_worker.jobs WHERE task_identifier = $1 ORDER BY id",
-    [task],
-  );
+  const { rows } = await server.pool.query("SELECT * FROM jobs WHERE task = $1 ORDER BY id", [
+    task,
+  ]);
   return rows;
 }
 
