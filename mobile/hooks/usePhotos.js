@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useSelector } from "react-redux";
 import { mediaPath } from "../api/media.js";
 import { LOCAL } from "../context/queryClient.js";
 import { useServices } from "../context/ServicesContext.js";
@@ -12,6 +13,7 @@ import { useTask } from "./useTask.js";
 export function usePhotoSource(photo) {
   const workspace = useWorkspace();
   const accessToken = useSession().session?.accessToken;
+  const isReachable = useSelector((state) => state.sync.isReachable);
   const kept = useQuery({
     queryKey: [LOCAL, "photo", photo.id],
     queryFn: () => findKeptFile(workspace, photo.id),
@@ -21,6 +23,8 @@ export function usePhotoSource(photo) {
   if (kept.data) return { source: { uri: workspace.files.uriOf(kept.data) } };
   if (kept.isPending || !photo.remoteKey) return { source: null, isMissing: !kept.isPending };
   return {
+    // A download that failed is started again when this changes.
+    attempt: String(isReachable),
     source: {
       uri: workspace.api.urlOf(mediaPath(photo.remoteKey)),
       headers: { Authorization: `Bearer ${accessToken}` },

@@ -20,6 +20,8 @@ import { colors, space } from "../styles/theme.js";
 const Tab = createBottomTabNavigator();
 
 const BAR_HEIGHT = 58;
+// Five labels fit at 320 pt only if each gets a share of the bar that suits its length.
+const SHARES = { Home: 50, Dashboard: 80, Actions: 58, Documents: 84, More: 48 };
 
 function withIcon(name, options) {
   const tabBarIcon = ({ focused, color }) => (
@@ -46,13 +48,16 @@ export default function Tabs() {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenOptions={{
+      screenOptions={({ route }) => ({
+        tabBarItemStyle: isReviewer && { flex: SHARES[route.name] },
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: styles.label,
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        headerTitleAlign: "left",
+        headerTitleContainerStyle: styles.title,
         headerRightContainerStyle: styles.headerButtons,
-      }}
+      })}
     >
       <Tab.Screen
         name="Home"
@@ -63,7 +68,7 @@ export default function Tabs() {
         <Tab.Screen
           name="Dashboard"
           component={DashboardScreen}
-          options={withIcon("stats-chart", { tabBarItemStyle: styles.wide })}
+          options={withIcon("stats-chart")}
         />
       )}
       <Tab.Screen
@@ -77,7 +82,7 @@ export default function Tabs() {
       <Tab.Screen
         name="Documents"
         component={DocumentsScreen}
-        options={withIcon("document-text", { tabBarItemStyle: styles.wide })}
+        options={withIcon("document-text")}
       />
       <Tab.Screen
         name="More"
@@ -90,7 +95,7 @@ export default function Tabs() {
 
 const styles = StyleSheet.create({
   label: { fontSize: 13 },
-  // The long labels need more than an equal share to fit at 320 pt.
-  wide: { flex: 1.35 },
+  // A long organisation name must leave room for the notices button.
+  title: { maxWidth: "60%" },
   headerButtons: { paddingRight: space.sm },
 });

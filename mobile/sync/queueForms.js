@@ -3,11 +3,12 @@ import { isEditable, isReport } from "@handrail/core/forms.js";
 import { scoreForm } from "@handrail/core/scoring.js";
 import { checkSubmission } from "@handrail/core/submission.js";
 import { findForm, listEditedForms } from "../database/formReads.js";
-import { detailsOf, insertForm, saveStatus, setFlags } from "../database/forms.js";
+import { detailsOf, insertForm, saveStatus, saveStep, setFlags } from "../database/forms.js";
 import { replaceFormItem } from "../database/outbox.js";
 import { takeLostForms } from "../database/serverCopies.js";
 import { findTemplateOf } from "../database/templates.js";
 import { holdUploadsOf } from "../database/uploads.js";
+import { stepsOf } from "../utils/editorSteps.js";
 
 async function queueForm(tx, { newId }, form) {
   const { id, templateId, templateVersion, baseRevision, answers, photos } = form;
@@ -76,6 +77,11 @@ export async function submitForm(tx, workspace, id) {
   };
   await saveStatus(tx, form);
   await setFlags(tx, id, { isOpen: false });
+  // If it is returned, it opens at its first failed answer, or else at the start.
+  const failedStep = stepsOf(template).findIndex(
+    (step) => step.question === form.failedQuestions[0],
+  );
+  await saveStep(tx, id, Math.max(failedStep, 0));
   await queueForm(tx, workspace, form);
   return null;
 }

@@ -44,7 +44,8 @@ export function formatAnswer(question, answer, photos) {
 
 export function formatCoordinates({ lat, lng, accuracyM }) {
   if (lat === null || lng === null) return null;
-  const accuracy = accuracyM === null ? "" : ` (within ${Math.ceil(accuracyM)} m)`;
+  const accuracy =
+    accuracyM === null ? "" : ` ${keptTogether(`(within ${Math.ceil(accuracyM)} m)`)}`;
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}${accuracy}`;
 }
 

@@ -1,10 +1,13 @@
 import { countOf } from "@handrail/core/text.js";
 import { formatRate, joinParts } from "../../utils/format.js";
+import AppText from "../ui/AppText.js";
 import Row from "../ui/Row.js";
 import Section from "../ui/Section.js";
 import Figure from "./Figure.js";
 import FigureRow from "./FigureRow.js";
 import WeekChart from "./WeekChart.js";
+
+const WEEKS_IN_VIEW = 6;
 
 export default function Trends({ dashboard: { figures, weeks, failingQuestions }, openRecords }) {
   const chart = (filters) => ({
@@ -39,6 +42,9 @@ export default function Trends({ dashboard: { figures, weeks, failingQuestions }
         </FigureRow>
       </Section>
       <Section title="Week by week">
+        {weeks.length > WEEKS_IN_VIEW && (
+          <AppText variant="caption">Swipe a chart sideways for earlier weeks.</AppText>
+        )}
         <WeekChart
           title="Incidents"
           figure="incidents"

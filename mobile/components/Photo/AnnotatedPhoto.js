@@ -17,7 +17,7 @@ function absenceOf(photo, { isMissing, hasFailed }) {
 
 /** A photo with its annotations, as large as fits. `children` is given the size that it is shown at. */
 export default function AnnotatedPhoto({ photo, style, children }) {
-  const { source, isMissing } = usePhotoSource(photo);
+  const { source, attempt, isMissing } = usePhotoSource(photo);
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const [loaded, setLoaded] = useState({});
 
@@ -40,6 +40,7 @@ export default function AnnotatedPhoto({ photo, style, children }) {
         style={size}
       >
         <Image
+          key={attempt}
           source={source}
           contentFit="fill"
           onLoad={(event) => setLoaded(event.source)}

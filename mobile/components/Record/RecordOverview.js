@@ -31,6 +31,10 @@ export default function RecordOverview({ record, failedRows }) {
   const mayClose =
     hasRole(me, "manager") && form.revision > 0 && assessment.needsClosing && assessment.isOpen;
 
+  // The author knows what failed. What they need in view is the offer to raise an action.
+  const leadsWithActions = form.passed === false && form.authorId === me.id;
+  const actionsSection = <ActionsSection form={form} actions={actions} />;
+
   return (
     <>
       <RecordBanners form={form} />
@@ -43,6 +47,7 @@ export default function RecordOverview({ record, failedRows }) {
         />
       ))}
       <SummaryCard record={record} hasCriticalFail={failedRows.some((row) => row.isCritical)} />
+      {leadsWithActions && actionsSection}
       {failedRows.length > 0 && (
         <Section title="Failed answers">
           {failedRows.map((row) => (
@@ -56,7 +61,7 @@ export default function RecordOverview({ record, failedRows }) {
       )}
       <PeopleSection people={people} onFollowUp={takesFollowUps && setFollowUp} />
       {takesFollowUps && <FollowUpSection form={form} people={people} onFollowUp={setFollowUp} />}
-      <ActionsSection form={form} actions={actions} />
+      {!leadsWithActions && actionsSection}
       {mayClose && (
         <CloseCaseButton report={form} hasOpenDuty={openDuties.length > 0} actions={actions} />
       )}

@@ -128,6 +128,14 @@ test("a returned form is edited and arrives as revision 2", async () => {
   });
 });
 
+test("a returned form opens at its first failed answer", async () => {
+  const { phone, supervisor, yardCheck } = await inTheField();
+  const id = await phone.submit({ ...yardCheck, values: ["yes", "no", "yes"] });
+  await ok(decide(supervisor, { id }, "returned"));
+  await phone.sync();
+  expect((await phone.open(id)).current().form.step).toBe(1);
+});
+
 describe("an offline edit to a form that was signed off meanwhile", () => {
   async function inConflict() {
     const field = await draftOnTwoPhones();
