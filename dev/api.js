@@ -1,6 +1,6 @@
 // The dev entry of the server: the real one, with demo data and a mailer that only prints.
 import pino from "pino";
-import { createServer } from "../server/src/createServer.js";
+import { createServer } from "@handrail/server/src/createServer.js";
 import { LOGINS, PASSWORD } from "./demo/logins.js";
 import { seedOnce } from "./demo/seed.js";
 import { settings } from "./settings.js";

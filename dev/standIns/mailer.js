@@ -5,7 +5,7 @@ export const createFileMailer = (path) => ({
   sendMail: (mail) => appendFile(path, `${JSON.stringify(mail)}\n`),
 });
 
-export async function readMailsTo(path, address) {
+async function readMailsTo(path, address) {
   const lines = (await readFile(path, { encoding: "utf8", flag: "a+" }))
     .split("\n")
     .filter(Boolean);

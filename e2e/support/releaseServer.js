@@ -10,6 +10,7 @@ export async function startReleaseServer({ databaseUrl, mediaDir, pool, smtpUrl 
     SMTP_URL: smtpUrl,
     MAIL_FROM: "handrail@example.test",
     PORT: "0",
+    NODE_OPTIONS: process.env.NODE_OPTIONS,
   };
   const child = spawn(process.execPath, ["server/dist/main.js"], {
     env,

@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useIsMutating, useQuery } from "@tanstack/react-query";
 import { useSelector } from "react-redux";
 import { mediaPath } from "../api/media.js";
 import { LOCAL } from "../context/queryClient.js";
@@ -33,6 +33,11 @@ export function usePhotoSource(photo) {
   };
 }
 
+const ADDING_PHOTO = { mutationKey: ["addPhoto"] };
+
+/** A photo takes a moment to resize. A form that was sent meanwhile would go without it. */
+export const useIsAddingPhoto = () => useIsMutating(ADDING_PHOTO) > 0;
+
 /** Run it with "camera" or "library". `target` names the form and question that ask, if any. */
 export function usePhotoPicker({ target = null, onPicked }) {
   const { camera, alert, openSettings } = useServices();
@@ -52,9 +57,10 @@ export function usePhotoPicker({ target = null, onPicked }) {
     return (await camera.requestAccess()) ? camera.takePhoto() : offerLibrary();
   }
 
-  return useTask("Could not add the photo", async (source) => {
+  async function add(source) {
     await rememberPhotoTarget(workspace, target);
     const picked = await pick(source);
     if (picked) await onPicked(toNewPhoto(workspace, picked));
-  });
+  }
+  return useTask("Could not add the photo", add, ADDING_PHOTO);
 }

@@ -3,10 +3,11 @@ import { useRef } from "react";
 import { useServices } from "../context/ServicesContext.js";
 
 /** Work that a button starts. If it fails, an alert under `failureTitle` says why. */
-export function useTask(failureTitle, work) {
+export function useTask(failureTitle, work, { mutationKey } = {}) {
   const { alert } = useServices();
   const isBusy = useRef(false);
   const { mutate, isPending } = useMutation({
+    mutationKey,
     mutationFn: (input) => work(input),
     onError: (error) => {
       alert(failureTitle, error.message);

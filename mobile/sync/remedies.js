@@ -8,7 +8,7 @@ import {
   saveStatus,
   setFlags,
 } from "../database/forms.js";
-import { addItem, removeItem } from "../database/outbox.js";
+import { addItem, listItemsOf, removeItem } from "../database/outbox.js";
 import { adoptServerCopy } from "../database/serverCopies.js";
 import {
   addUpload,
@@ -77,8 +77,12 @@ export async function deleteItem(workspace, item) {
     item.entity === "form" && (await workspace.db.read((db) => findForm(db, item.entityId)));
   if (form) return form.revision > 0 ? discardMine(workspace, item) : deleteForm(workspace, form);
   return workspace.commit(async (tx) => {
-    await removeUploadsOfItem(tx, item.id);
-    await removeItem(tx, item.id);
+    // An action that is never raised takes its moves with it.
+    const moves = item.entity === "action" ? await listItemsOf(tx, "actionEvent") : [];
+    for (const { id } of [item, ...moves.filter((move) => move.entityId === item.entityId)]) {
+      await removeUploadsOfItem(tx, id);
+      await removeItem(tx, id);
+    }
   });
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useLeaveGuard } from "../../hooks/useConfirm.js";
 import { useDraftValue, useEditor } from "../../hooks/useEditor.js";
+import { useIsAddingPhoto } from "../../hooks/usePhotos.js";
 import { useTitle } from "../../hooks/useScreenFrame.js";
 import Screen from "../ui/Screen.js";
 import DetailsCard from "./DetailsCard.js";
@@ -19,8 +20,11 @@ export default function Editor({ draft }) {
   });
   const { question } = editor.steps[editor.position];
 
+  const isUnsaved = useDraftValue(draft, (state) => state.isUnsaved);
+  const isAddingPhoto = useIsAddingPhoto();
+
   useTitle(draft.template.name);
-  useLeaveGuard(useDraftValue(draft, (state) => state.isUnsaved));
+  useLeaveGuard(isUnsaved || isAddingPhoto);
   useEffect(() => {
     scroll.current.scrollTo({ y: 0, animated: false });
   }, [editor.position]);

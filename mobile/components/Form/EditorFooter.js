@@ -1,4 +1,5 @@
 import { useDraftValue } from "../../hooks/useEditor.js";
+import { useIsAddingPhoto } from "../../hooks/usePhotos.js";
 import Banner from "../ui/Banner.js";
 import Button from "../ui/Button.js";
 import IconButton from "../ui/IconButton.js";
@@ -9,6 +10,7 @@ export default function EditorFooter({ draft, editor }) {
   const { steps, position, goTo, submit } = editor;
   const isComplete = useDraftValue(draft, editor.isComplete);
   const isUnsaved = useDraftValue(draft, (state) => state.isUnsaved);
+  const isAddingPhoto = useIsAddingPhoto();
   const isLast = position === steps.length - 1;
 
   return (
@@ -35,6 +37,7 @@ export default function EditorFooter({ draft, editor }) {
           label="Submit"
           kind={isComplete || isLast ? "solid" : "outline"}
           isBusy={submit.isRunning}
+          disabled={isAddingPhoto}
           onPress={submit.run}
         />
       </Inline>

@@ -1,3 +1,4 @@
+import { useIsAddingPhoto } from "../../hooks/usePhotos.js";
 import Button from "../ui/Button.js";
 import Inline from "../ui/Inline.js";
 import Problem from "./Problem.js";
@@ -7,6 +8,7 @@ import Problem from "./Problem.js";
  * also points to marked fields, which may be scrolled out of view. Its children stand beside it.
  */
 export default function SubmitButton({ form, isDocked = false, children, ...props }) {
+  const isAddingPhoto = useIsAddingPhoto();
   return (
     <>
       <Problem
@@ -14,7 +16,13 @@ export default function SubmitButton({ form, isDocked = false, children, ...prop
       />
       <Inline>
         {children}
-        <Button grow isBusy={form.isSubmitting} onPress={form.submit} {...props} />
+        <Button
+          grow
+          isBusy={form.isSubmitting}
+          disabled={isAddingPhoto}
+          onPress={form.submit}
+          {...props}
+        />
       </Inline>
     </>
   );

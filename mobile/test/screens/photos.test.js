@@ -24,6 +24,15 @@ test("the library is offered when the camera is denied", async () => {
   expect(await see("Annotate photo")).toBeVisible();
 });
 
+test("Submit waits for a photo that is still being resized", async () => {
+  const phone = await openApp((await workplace()).worker);
+  phone.takePhoto = () => new Promise(() => {});
+  await startForm();
+  await tap("Photo");
+  await tap("Take a photo");
+  expect(await screen.findByRole("button", { name: "Submit", disabled: true })).toBeOnTheScreen();
+});
+
 test("Undo removes only the last mark", async () => {
   await annotating();
   await draw({ x: 10, y: 10 }, { x: 200, y: 200 });

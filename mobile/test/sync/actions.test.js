@@ -8,6 +8,7 @@ import { toNewPhoto } from "../../sync/camera.js";
 import { pullChanges } from "../../sync/pullChanges.js";
 import { deleteForm } from "../../sync/queueForms.js";
 import { moveAction, raiseAction } from "../../sync/queueWork.js";
+import { deleteItem } from "../../sync/remedies.js";
 import { drop, to } from "../support/link.js";
 import { inTheField } from "./field.js";
 
@@ -49,6 +50,15 @@ test("an action that is raised and finished offline arrives with its evidence", 
   const { status, history } = await ok(manager.get(`/actions/${action.id}`));
   const bytes = await ok(manager.get(`/media/${history[1].photos[0].remoteKey}`));
   expect([status, bytes]).toEqual(["done", evidence.bytes]);
+});
+
+test("deleting an unsent action deletes its unsent moves", async () => {
+  const field = await inTheField();
+  const { phone } = field;
+  phone.link.isOffline = true;
+  await finish(phone, await raise(field));
+  await deleteItem(phone.workspace, (await phone.outbox())[0]);
+  expect(await phone.outbox()).toEqual([]);
 });
 
 test("a pull does not undo a move that is not sent yet", async () => {

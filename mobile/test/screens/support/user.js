@@ -78,7 +78,7 @@ export async function answer(template, ...labels) {
   }
 }
 
-export const PHOTO_SIZE = { width: 400, height: 300 };
+const PHOTO_SIZE = { width: 400, height: 300 };
 
 /** Drags a finger through `points` on the photo that is being annotated. */
 export async function draw(...points) {
