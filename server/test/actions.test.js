@@ -149,3 +149,8 @@ describe("reassigning", () => {
     );
   });
 });
+
+test("a cursor with an impossible due date is refused", async () => {
+  const { worker, action } = await assigned();
+  expect((await worker.get(`/actions?cursor=0000-01-01_${action.id}`)).status).toBe(400);
+});

@@ -45,6 +45,13 @@ test("a decision that is sent twice is recorded once", async () => {
   expect(history).toHaveLength(2);
 });
 
+test("a decision that takes the id of another history entry is refused", async () => {
+  const { supervisor, inspect } = await createWorkplace(server);
+  const form = await inspect();
+  const [{ id }] = form.history;
+  expect((await decide(supervisor, form, "signed_off", { id })).status).toBe(409);
+});
+
 describe("a Fail that was returned and came back as a Pass", () => {
   async function resubmitted() {
     const place = await createWorkplace(server);

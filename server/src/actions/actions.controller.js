@@ -1,5 +1,5 @@
 import { ACTION_STATUSES, assignmentSchema, moveSchema } from "@handrail/core/actions.js";
-import { id, oneOf } from "@handrail/core/fields.js";
+import { calendarDate, id, oneOf } from "@handrail/core/fields.js";
 import {
   Bind,
   Body,
@@ -23,7 +23,7 @@ const listQuery = queryOf({
   siteId: id.optional(),
   formId: id.optional(),
   assigneeId: id.optional(),
-  ...pagingBy(z.iso.date()),
+  ...pagingBy(calendarDate()),
 });
 
 @Controller("actions")

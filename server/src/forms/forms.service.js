@@ -64,8 +64,9 @@ export class FormsService {
     return this.db.write(user.orgId, async (tx) => {
       const form = await lockForm(tx, user, formId);
       if (!mayReviewForm(user, form)) throw forbidden("Nobody can review their own form.");
-      const isRepeat = form.history.some((entry) => entry.id === id && entry.type === decision);
-      if (isRepeat) return form;
+      const recorded = form.history.find((entry) => entry.id === id);
+      if (recorded?.type === decision) return form;
+      if (recorded) throw conflict("This id belongs to another entry in the form's history.");
       refuseStaleDecision(form, revision);
 
       const photosMissing = decision === "signed_off" ? countPhotosToCome(form.photos) : 0;
