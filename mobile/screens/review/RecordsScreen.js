@@ -24,7 +24,7 @@ export default function RecordsScreen({ navigation, route }) {
       query={records}
       header={
         <>
-          <OfflineNote text="This list may be out of date." />
+          {records.data && <OfflineNote text="This list may be out of date." />}
           <RecordFilters filters={filters} onChange={navigation.setParams} />
           {count > 0 && <AppText variant="heading">{countOf(count, "record")}</AppText>}
         </>

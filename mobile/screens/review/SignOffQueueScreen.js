@@ -26,7 +26,9 @@ export default function SignOffQueueScreen() {
       query={queue}
       header={
         <>
-          <OfflineNote text="This list may be out of date, and signing off needs a connection." />
+          {queue.data && (
+            <OfflineNote text="This list may be out of date, and signing off needs a connection." />
+          )}
           <UrgentBanner forms={urgent.data} />
           <Inline>
             <SiteFilter
