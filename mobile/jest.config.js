@@ -30,6 +30,6 @@ export default {
   globalTeardown: "<rootDir>/test/screens/support/stopServer.js",
   testTimeout: 240_000,
   maxWorkers: 3,
-  // The screens have no platform branches, so Android repeats only the acceptance checks.
-  projects: [project("ios", "*"), project("android", "acceptance")],
+  // The screens have no platform branches, so Android takes only the acceptance checks and Back.
+  projects: [project("ios", "!(backButton)"), project("android", "{acceptance,backButton}")],
 };

@@ -6,6 +6,7 @@ import {
 } from "@handrail/core/accounts.js";
 import { toast } from "sonner-native";
 import { useSignIn } from "../../hooks/useAccount.js";
+import { useBackButton } from "../../hooks/useBackButton.js";
 import { useInputForm } from "../../hooks/useInputForm.js";
 import { useTask } from "../../hooks/useTask.js";
 import Bound from "../Input/Bound.js";
@@ -63,6 +64,8 @@ export function CodeStep({ email, goTo }) {
     await requestCode(email);
     toast.success("A new code is on its way.");
   });
+  const goBack = () => goTo("address", email);
+  useBackButton(goBack);
 
   return (
     <WelcomePage
@@ -72,7 +75,7 @@ export function CodeStep({ email, goTo }) {
       <Bound form={form} name="code" as={CodeField} />
       <SubmitButton form={form} label="Sign in" />
       <Button label="Send a new code" kind="plain" isBusy={resend.isRunning} onPress={resend.run} />
-      <Button label="Use another address" kind="plain" onPress={() => goTo("address", email)} />
+      <Button label="Use another address" kind="plain" onPress={goBack} />
     </WelcomePage>
   );
 }
@@ -84,6 +87,8 @@ export function PasswordStep({ email, goTo }) {
     defaultValues: { email, password: "" },
     onSubmit: signIn,
   });
+  const goBack = () => goTo("address", form.getValues("email"));
+  useBackButton(goBack);
 
   return (
     <WelcomePage {...GREETING}>
@@ -98,11 +103,7 @@ export function PasswordStep({ email, goTo }) {
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label="Sign in" />
-      <Button
-        label="Use a code instead"
-        kind="plain"
-        onPress={() => goTo("address", form.getValues("email"))}
-      />
+      <Button label="Use a code instead" kind="plain" onPress={goBack} />
     </WelcomePage>
   );
 }

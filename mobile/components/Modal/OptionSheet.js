@@ -6,8 +6,9 @@ import {
 } from "@gorhom/bottom-sheet";
 import { comparable } from "@handrail/core/text.js";
 import { useEffect, useRef, useState } from "react";
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBackButton } from "../../hooks/useBackButton.js";
 import { colors, inputSurface, space, type } from "../../styles/theme.js";
 import AppText from "../ui/AppText.js";
 import IconButton from "../ui/IconButton.js";
@@ -34,12 +35,8 @@ export default function OptionSheet({ title, header, options, value, onChoose, o
   useEffect(() => {
     Keyboard.dismiss();
     sheet.current.present();
-    const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      sheet.current.dismiss();
-      return true;
-    });
-    return () => back.remove();
   }, []);
+  useBackButton(() => sheet.current.dismiss());
 
   function choose(option) {
     onClose();
